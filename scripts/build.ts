@@ -1,0 +1,81 @@
+/** Builds the named targets into `dist/`, skipping any whose inputs have not changed. */
+import { execFileSync } from 'node:child_process';
+import { createHash } from 'node:crypto';
+import { existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { basename, join } from 'node:path';
+import { build } from 'esbuild';
+
+interface Target {
+  inputs: string[];
+  build(): Promise<void> | void;
+}
+
+const SHARED_INPUTS = ['packages/core/src', 'package-lock.json', 'scripts/build.ts'];
+const NOT_INPUT = /^(node_modules|dist|android|ios|\..*|.*\.test\.tsx?)$/;
+
+function filesUnder(path: string): string[] {
+  if (basename(path).includes('.')) return [path];
+  return readdirSync(path)
+    .filter((name) => !NOT_INPUT.test(name))
+    .flatMap((name) => filesUnder(join(path, name)));
+}
+
+async function buildServer(): Promise<void> {
+  for (const name of existsSync('dist') ? readdirSync('dist') : []) {
+    if (name.endsWith('.js')) rmSync(join('dist', name));
+  }
+  const workers = filesUnder('apps/server/src').filter((file) => file.endsWith('.worker.ts'));
+  await build({
+    entryPoints: ['apps/server/src/cli.ts', ...workers],
+    entryNames: '[name]',
+    outdir: 'dist',
+    bundle: true,
+    splitting: true,
+    platform: 'node',
+    target: 'node20',
+    format: 'esm',
+    // These two load their own binaries, so they are installed beside the bundle.
+    external: ['@electric-sql/pglite', 'sharp'],
+    // The bundled CommonJS packages expect these globals.
+    banner: {
+      js: `import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url), __dirname = import.meta.dirname;`,
+    },
+    logLevel: 'warning',
+  });
+}
+
+function buildWeb(): void {
+  const expo = createRequire(import.meta.url).resolve('expo/bin/cli');
+  rmSync('dist/web', { recursive: true, force: true });
+  execFileSync(
+    process.execPath,
+    [expo, 'export', '--platform', 'web', '--output-dir', '../../dist/web'],
+    {
+      cwd: 'apps/mobile',
+      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+      stdio: ['ignore', 2, 2],
+    },
+  );
+}
+
+const TARGETS: Record<string, Target> = {
+  server: { inputs: ['apps/server/src'], build: buildServer },
+  web: { inputs: ['apps/mobile'], build: buildWeb },
+};
+
+for (const name of process.argv.slice(2)) {
+  const target = TARGETS[name];
+  if (!target) throw new Error(`No such target: ${name}`);
+  const hash = createHash('sha1');
+  for (const file of [...target.inputs, ...SHARED_INPUTS].flatMap(filesUnder)) {
+    hash.update(file).update(readFileSync(file));
+  }
+  const stamp = { file: `dist/.${name}-inputs`, value: hash.digest('hex') };
+  if (existsSync(stamp.file) && readFileSync(stamp.file, 'utf8') === stamp.value) continue;
+
+  console.error(`Building the ${name}…`);
+  rmSync(stamp.file, { force: true });
+  await target.build();
+  writeFileSync(stamp.file, stamp.value);
+}
