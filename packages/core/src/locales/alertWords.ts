@@ -1,0 +1,72 @@
+import { defineCatalog } from './catalog';
+
+/** The parts that cards, notifications and shared messages are built from. */
+export const alertWords = defineCatalog({
+  advisory: { en: 'Advisory', si: 'අවවාදය', ta: 'ஆலோசனை' },
+  warning: { en: 'Warning', si: 'අනතුරු ඇඟවීම', ta: 'எச்சரிக்கை' },
+  emergency: { en: 'Emergency', si: 'හදිසි තත්ත්වය', ta: 'அவசரநிலை' },
+  flood: { en: 'Flood', si: 'ගංවතුර', ta: 'வெள்ளம்' },
+  landslide: { en: 'Landslide', si: 'නායයෑම්', ta: 'மண்சரிவு' },
+  reservoir_spill: { en: 'Reservoir spill', si: 'ජලාශ වාන් දැමීම', ta: 'வான்பாய்தல்' },
+  severe_weather: { en: 'Severe weather', si: 'අයහපත් කාලගුණය', ta: 'சீரற்ற வானிலை' },
+  curfew: { en: 'Curfew', si: 'ඇඳිරි නීතිය', ta: 'ஊரடங்கு' },
+  drill: { en: 'Drill', si: 'පෙරහුරුව', ta: 'ஒத்திகை' },
+  drillNote: {
+    en: 'DRILL: this is not a real warning.',
+    si: 'පෙරහුරුවකි: මෙය සැබෑ අනතුරු ඇඟවීමක් නොවේ.',
+    ta: 'ஒத்திகை: இது உண்மையான எச்சரிக்கை அல்ல.',
+  },
+  level: { en: 'Level {{level}}', si: '{{level}} වන මට්ටම', ta: 'நிலை {{level}}' },
+  andMore: {
+    en: '{{places}} and {{count}} more',
+    si: '{{places}} සහ තවත් {{count}}ක්',
+    ta: '{{places}} மற்றும் மேலும் {{count}}',
+  },
+  wholeIsland: { en: 'The whole island', si: 'මුළු දිවයිනම', ta: 'நாடு முழுவதும்' },
+  issued: { en: 'Issued {{when}}', si: 'නිකුත් කළේ {{when}}', ta: 'வெளியீடு {{when}}' },
+  recorded: { en: 'Recorded {{when}}', si: 'වාර්තා වූයේ {{when}}', ta: 'பதிவு {{when}}' },
+  until: { en: 'Until {{when}}', si: '{{when}} දක්වා', ta: '{{when}} வரை' },
+  noEnd: { en: 'No end time given', si: 'අවසන් වේලාවක් දක්වා නැත', ta: 'முடிவு நேரம் தரப்படவில்லை' },
+  starts: {
+    en: 'Not yet in force: starts {{when}}',
+    si: 'තවම බලාත්මක නැත: {{when}} සිට',
+    ta: 'இன்னும் அமுலில் இல்லை: {{when}} முதல்',
+  },
+  from: { en: 'From {{when}}', si: '{{when}} සිට', ta: '{{when}} முதல்' },
+  cancelled: { en: 'Cancelled', si: 'අවලංගු කර ඇත', ta: 'இரத்துச் செய்யப்பட்டது' },
+  expired: { en: 'Expired', si: 'කල් ඉකුත් වී ඇත', ta: 'காலாவதியானது' },
+  expiredAt: { en: 'Expired {{when}}', si: 'කල් ඉකුත් වූයේ {{when}}', ta: '{{when}} காலாவதியானது' },
+  retired: { en: 'No recent news', si: 'අලුත් තොරතුරු නැත', ta: 'புதிய தகவல் இல்லை' },
+  notAllClear: {
+    en: 'Not updated since. This is not an all-clear',
+    si: 'ඉන් පසු යාවත්කාලීන වී නැත. අවදානම පහව ගිය බවක් ඉන් අදහස් නොවේ',
+    ta: 'அதன் பின் புதுப்பிக்கப்படவில்லை. ஆபத்து நீங்கியதாகப் பொருளல்ல',
+  },
+  readingEnded: { en: 'No longer reported', si: 'තවදුරටත් වාර්තා නොවේ', ta: 'இப்போது பதிவாகவில்லை' },
+  'amount.m': { en: '{{value}} m', si: 'මීටර් {{value}}', ta: '{{value}} மீற்றர்' },
+  'amount.ft': { en: '{{value}} ft', si: 'අඩි {{value}}', ta: '{{value}} அடி' },
+  'amount.cusec': {
+    en: '{{value}} cusecs',
+    si: 'තත්පරයට ඝන අඩි {{value}}',
+    ta: 'செக்கனுக்கு {{value}} கன அடி',
+  },
+  reading: { en: 'Reading: {{amount}}', si: 'මිනුම: {{amount}}', ta: 'அளவீடு: {{amount}}' },
+  rising: { en: 'rising', si: 'ඉහළ යමින්', ta: 'உயர்கிறது' },
+  falling: { en: 'falling', si: 'පහළ යමින්', ta: 'குறைகிறது' },
+  steady: { en: 'steady', si: 'වෙනසක් නැත', ta: 'மாற்றமில்லை' },
+  silent: {
+    en: 'No reading since {{when}}, when it was {{amount}}',
+    si: '{{when}} සිට මිනුමක් නැත. අවසන් මිනුම {{amount}}',
+    ta: '{{when}} முதல் அளவீடு இல்லை. கடைசி அளவீடு {{amount}}',
+  },
+  notOfficial: {
+    en: 'This is a measurement, not an official warning.',
+    si: 'මෙය මිනුමක් මිස නිල අනතුරු ඇඟවීමක් නොවේ.',
+    ta: 'இது ஓர் அளவீடு; உத்தியோகபூர்வ எச்சரிக்கை அல்ல.',
+  },
+  emergencyNumber: {
+    en: 'In an emergency call 117.',
+    si: 'හදිසි අවස්ථාවකදී 117 අමතන්න.',
+    ta: 'அவசர நிலையில் 117 ஐ அழையுங்கள்.',
+  },
+});
