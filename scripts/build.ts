@@ -53,7 +53,15 @@ function buildWeb(): void {
     [expo, 'export', '--platform', 'web', '--output-dir', '../../dist/web'],
     {
       cwd: 'apps/mobile',
-      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+      env: {
+        ...process.env,
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+        WEB_BASE_URL: '/app',
+        // For the web alone: on Android, tree shaking drops NativeWind's styles.
+        EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
+        EXPO_UNSTABLE_TREE_SHAKING: '1',
+      },
       stdio: ['ignore', 2, 2],
     },
   );

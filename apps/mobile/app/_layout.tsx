@@ -1,0 +1,14 @@
+import '@/global.css';
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Providers } from '@/components/shell/Providers';
+import { Runtimes } from '@/components/shell/Runtimes';
+
+export default function RootLayout(): ReactElement {
+  return (
+    <Providers>
+      <Stack screenOptions={{ headerShown: false }} />
+      <Runtimes />
+    </Providers>
+  );
+}

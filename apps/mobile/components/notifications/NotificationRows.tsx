@@ -1,0 +1,3 @@
+export function NotificationRows(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NotificationsRuntime(): null {
+  return null;
+}

@@ -1,0 +1,33 @@
+import type { Language } from '@lanka/core/locales/language';
+
+export const VARIANTS = {
+  display: { size: 44, bold: true },
+  title: { size: 28, bold: true },
+  heading: { size: 20, bold: true },
+  strong: { size: 16, bold: true },
+  body: { size: 16, bold: false },
+  label: { size: 14, bold: true },
+  caption: { size: 14, bold: false },
+  tiny: { size: 12, bold: false },
+};
+export type Variant = keyof typeof VARIANTS;
+
+/** Vowel signs stack above and below Sinhala and Tamil letters, and a tight line cuts them off. */
+const LEADING: Record<Language, number> = { en: 1.35, si: 1.6, ta: 1.6 };
+
+/** Tamil words run long and its letters are wide, so it is set smaller for the same weight. */
+const SCALE: Record<Language, number> = { en: 1, si: 1, ta: 0.92 };
+
+/** By the letters and not by the chosen language, since screens mix all three. */
+export function scriptOf(text: string): Language {
+  if (/[\u0d80-\u0dff]/.test(text)) return 'si';
+  return /[\u0b80-\u0bff]/.test(text) ? 'ta' : 'en';
+}
+
+export function metrics(
+  variant: Variant,
+  script: Language,
+): { fontSize: number; lineHeight: number } {
+  const fontSize = Math.round(VARIANTS[variant].size * SCALE[script]);
+  return { fontSize, lineHeight: Math.ceil(fontSize * LEADING[script]) };
+}

@@ -1,0 +1,3 @@
+export function feelSelection(): void {}
+
+export function feelOutcome(): void {}
