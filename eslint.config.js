@@ -22,6 +22,7 @@ export default defineConfig([
   expo,
   {
     settings: {
+      'import/ignore': ['node_modules'],
       'import/resolver': {
         typescript: {
           project: ['tsconfig.json', 'apps/mobile/tsconfig.json'],

@@ -1,0 +1,56 @@
+#!/usr/bin/env node
+import { existsSync } from 'node:fs';
+import { Command } from 'commander';
+import { UsageError } from './errors';
+import { VERSION } from './paths';
+
+if (existsSync('.env')) process.loadEnvFile();
+
+// Each command loads its own code, so that `read` and `--help` start without the server's.
+const program = new Command('lanka-info')
+  .description('Sri Lanka Public Information: the backend, its readers and the operator’s desk')
+  .version(VERSION);
+
+program
+  .command('serve')
+  .description('serve the API and the web app, and poll the sources')
+  .action(async () => {
+    const { startServer } = await import('./server');
+    const { runUntilStopped } = await import('./serve');
+    runUntilStopped(await startServer({ env: process.env }));
+  });
+
+program
+  .command('demo')
+  .description('serve made-up drill notices through the real readers, with no network')
+  .action(async () => {
+    const { startDemo } = await import('./demo/demo');
+    const { runUntilStopped } = await import('./serve');
+    const demo = await startDemo(process.env);
+    runUntilStopped(demo);
+    demo.hints.forEach((hint) => console.log(hint));
+  });
+
+program
+  .command('read')
+  .description('print what the readers make of each notice, one JSON line per file')
+  .argument('<file...>', 'PDF, CAP XML or extracted text')
+  .action(async (files: string[]) =>
+    (await import('./sources/notices/command')).printReadings(files),
+  );
+
+const desk = program.command('desk').description('enter, correct and end what the app shows');
+if (process.argv.includes('desk')) {
+  (await import('./desk/commands')).addDeskCommands(desk);
+  (await import('./rates/commands')).addRatesCommands(desk);
+  (await import('./cricket/commands')).addCricketCommands(desk);
+  (await import('./feeds/commands')).addFeedsCommands(desk);
+}
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  if (!(error instanceof UsageError)) throw error;
+  console.error(error.message);
+  process.exit(1);
+}

@@ -1,0 +1,7 @@
+import type { Context } from '../../context';
+import type { Intake } from '../../ports';
+import type { Source } from '../source';
+
+export function gaugeSources(_context: Context, _intake: Intake): Source[] {
+  return [];
+}

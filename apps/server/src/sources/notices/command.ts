@@ -1,0 +1,2 @@
+/** `lanka-info read FILE...` */
+export async function printReadings(_files: string[]): Promise<void> {}
