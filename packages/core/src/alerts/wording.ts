@@ -4,7 +4,7 @@ import { pickText, type Language } from '../locales/language';
 import { DISTRICT_IDS, districtName, type DistrictId } from '../places/districts';
 import { divisionByCode } from '../places/divisions';
 import { HOUR, toMillis } from '../time';
-import type { Alert, Area, Severity } from './schema';
+import { SEVERITIES, type Alert, type Area, type Severity } from './schema';
 import { severityRank, statusAt } from './status';
 import { alertTitle } from './title';
 
@@ -51,6 +51,14 @@ export function alertKind(alert: Alert, language: Language, now: number): string
 /** In the reader's script when the printed name is a known DS division. */
 export function areaName(area: Area, language: Language): string {
   return (area.division && divisionByCode(area.division)?.name[language]) || area.name;
+}
+
+/** The highest level first. Levels with no area are left out. */
+export function areasByLevel(areas: Area[]): { severity: Severity; areas: Area[] }[] {
+  return [...SEVERITIES]
+    .reverse()
+    .map((severity) => ({ severity, areas: areas.filter((area) => area.severity === severity) }))
+    .filter((level) => level.areas.length > 0);
 }
 
 function firstOf(names: string[], limit: number, language: Language): string {

@@ -1,0 +1,77 @@
+import { defineCatalog } from './catalog';
+
+export const aboutText = defineCatalog({
+  version: { en: 'Version {{version}}', si: 'අනුවාදය {{version}}', ta: 'பதிப்பு {{version}}' },
+  warnings: {
+    en: 'Where warnings come from',
+    si: 'අනතුරු ඇඟවීම් ලැබෙන්නේ කොහෙන්ද',
+    ta: 'எச்சரிக்கைகள் எங்கிருந்து வருகின்றன',
+  },
+  'warnings.sources': {
+    en: 'We read what the Disaster Management Centre, the National Building Research Organisation, the Irrigation Department and the Department of Meteorology publish. Curfews are entered by this service’s operator, with a link to the announcement.',
+    si: 'ආපදා කළමනාකරණ මධ්‍යස්ථානය, ජාතික ගොඩනැගිලි පර්යේෂණ සංවිධානය, වාරිමාර්ග දෙපාර්තමේන්තුව සහ කාලගුණ විද්‍යා දෙපාර්තමේන්තුව පළ කරන දේ අපි කියවමු. ඇඳිරි නීතිය, නිවේදනයට සබැඳියක් සමඟ මෙම සේවාවේ ක්‍රියාකරු ඇතුළත් කරයි.',
+    ta: 'அனர்த்த முகாமைத்துவ நிலையம், தேசிய கட்டட ஆராய்ச்சி நிறுவனம், நீர்ப்பாசனத் திணைக்களம், வளிமண்டலவியல் திணைக்களம் வெளியிடுபவற்றை நாம் வாசிக்கிறோம். ஊரடங்குகளை இச்சேவையின் இயக்குநர், அறிவித்தலுக்கான இணைப்புடன் பதிவுசெய்கிறார்.',
+  },
+  'warnings.limits': {
+    en: 'A warning can reach this app late or not at all. Follow officials, radio and TV too.',
+    si: 'අනතුරු ඇඟවීමක් මෙම යෙදුමට ප්‍රමාද වී ලැබීමට හෝ නොලැබීමට ඉඩ ඇත. නිලධාරීන්ට, ගුවන්විදුලියට සහ රූපවාහිනියටද සවන් දෙන්න.',
+    ta: 'எச்சரிக்கை ஒன்று இச்செயலிக்குத் தாமதமாக வரலாம் அல்லது வராமலும் போகலாம். அதிகாரிகள், வானொலி, தொலைக்காட்சியையும் கவனியுங்கள்.',
+  },
+  privacy: {
+    en: 'What is stored and sent',
+    si: 'ගබඩා කරන සහ යවන දේ',
+    ta: 'சேமிக்கப்படுபவையும் அனுப்பப்படுபவையும்',
+  },
+  'privacy.phone': {
+    en: 'Your choices and the latest lists are kept on this phone. The app talks only to its own server, and has no advertising or tracking.',
+    si: 'ඔබේ තේරීම් සහ නවතම ලැයිස්තු මෙම දුරකථනයේ තබා ගනී. යෙදුම සම්බන්ධ වන්නේ එහිම සේවාදායකයට පමණි. දැන්වීම් හෝ ලුහුබැඳීම් නැත.',
+    ta: 'உங்கள் தெரிவுகளும் அண்மைய பட்டியல்களும் இத்தொலைபேசியில் வைக்கப்படும். செயலி தனது சேவையகத்துடன் மட்டுமே தொடர்புகொள்ளும். விளம்பரமோ பின்தொடர்தலோ இல்லை.',
+  },
+  'privacy.push': {
+    en: 'Where push is set up, the server keeps this phone’s push token, language, home and alert choices. Google or Apple carries the notification.',
+    si: 'තල්ලු දැනුම්දීම් සක්‍රිය නම්, මෙම දුරකථනයේ දැනුම්දීම් කේතය, භාෂාව, පදිංචි ප්‍රදේශය සහ ඇඟවීම් තේරීම් සේවාදායකයේ තබා ගනී. දැනුම්දීම ගෙන එන්නේ Google හෝ Apple විසිනි.',
+    ta: 'தள்ளு அறிவிப்புகள் இயங்கினால், இத்தொலைபேசியின் அறிவிப்புக் குறியீடு, மொழி, வசிப்பிடம், எச்சரிக்கைத் தெரிவுகள் சேவையகத்தில் வைக்கப்படும். அறிவிப்பை Google அல்லது Apple கொண்டுவரும்.',
+  },
+  'privacy.account': {
+    en: 'If you sign in, the server keeps your email address and your choices until you delete the account.',
+    si: 'ඔබ පුරනය වුවහොත්, ගිණුම මකන තුරු ඔබේ ඊමේල් ලිපිනය සහ තේරීම් සේවාදායකයේ තබා ගනී.',
+    ta: 'நீங்கள் உள்நுழைந்தால், கணக்கை நீக்கும் வரை உங்கள் மின்னஞ்சல் முகவரியும் தெரிவுகளும் சேவையகத்தில் வைக்கப்படும்.',
+  },
+  'privacy.location': {
+    en: 'For the weather, your position is rounded to about 1 km before it is sent. The server does not keep it.',
+    si: 'කාලගුණය සඳහා ඔබේ ස්ථානය යවන්නේ කි.මී. 1කට පමණ වටයීමෙන් පසුවය. සේවාදායකය එය තබා නොගනී.',
+    ta: 'வானிலைக்காக உங்கள் அமைவிடம் சுமார் 1 கி.மீ. அளவுக்கு மட்டந்தட்டப்பட்டே அனுப்பப்படும். சேவையகம் அதை வைத்திருப்பதில்லை.',
+  },
+  'privacy.never': {
+    en: 'ID card numbers and the figures that you type into a calculator are never sent.',
+    si: 'හැඳුනුම්පත් අංක සහ ගණක යන්ත්‍රවලට ඔබ ඇතුළත් කරන සංඛ්‍යා කිසිවිටෙක යවන්නේ නැත.',
+    ta: 'அடையாள அட்டை இலக்கங்களும் கணிப்பானில் நீங்கள் இடும் தொகைகளும் ஒருபோதும் அனுப்பப்படுவதில்லை.',
+  },
+  translations: { en: 'Translations', si: 'පරිවර්තන', ta: 'மொழிபெயர்ப்புகள்' },
+  'translations.note': {
+    en: 'The Sinhala and Tamil text is model-labelled: an AI model wrote it, and it awaits a native reader’s check. If in doubt, open the original notice.',
+    si: 'සිංහල සහ දෙමළ පෙළ ලියා ඇත්තේ කෘත්‍රිම බුද්ධි ආකෘතියකිනි. මව්බස කතා කරන්නෙකු එය තවම පරීක්ෂා කර නැත. සැකයක් ඇත්නම් මුල් නිවේදනය බලන්න.',
+    ta: 'சிங்கள, தமிழ் உரைகளைச் செயற்கை நுண்ணறிவு மாதிரி எழுதியது. தாய்மொழியாளர் ஒருவர் இன்னும் சரிபார்க்கவில்லை. சந்தேகமிருந்தால் மூல அறிவித்தலைப் பாருங்கள்.',
+  },
+  credits: { en: 'Credits', si: 'ස්තුතිය', ta: 'நன்றி' },
+  'credit.boundaries': { en: 'District boundaries', si: 'දිස්ත්‍රික් මායිම්', ta: 'மாவட்ட எல்லைகள்' },
+  'credit.divisions': {
+    en: 'DS divisions',
+    si: 'ප්‍රාදේශීය ලේකම් කොට්ඨාස',
+    ta: 'பிரதேச செயலகப் பிரிவுகள்',
+  },
+  'credit.places': {
+    en: 'Place names and towns',
+    si: 'ස්ථාන නාම සහ නගර',
+    ta: 'இடப்பெயர்களும் நகரங்களும்',
+  },
+  'credit.weather': {
+    en: 'Weather, air quality and heights',
+    si: 'කාලගුණය, වායු තත්ත්වය සහ උස',
+    ta: 'வானிலை, வளித் தரம், உயரங்கள்',
+  },
+  'credit.postal': { en: 'Postal codes', si: 'තැපැල් කේත', ta: 'அஞ்சல் குறியீடுகள்' },
+  'credit.holidays': { en: 'Holidays', si: 'නිවාඩු දින', ta: 'விடுமுறைகள்' },
+  'credit.rates': { en: 'Rates', si: 'ගාස්තු සහ අනුපාත', ta: 'கட்டணங்களும் வீதங்களும்' },
+  'credit.type': { en: 'Fonts and icons', si: 'අකුරු සහ සංකේත', ta: 'எழுத்துருக்களும் சின்னங்களும்' },
+});
