@@ -1,5 +1,5 @@
 import type { DistrictId } from '../../places/districts';
-import { HOUR, toIso, toMillis } from '../../time';
+import { HOUR, MINUTE, toIso, toMillis } from '../../time';
 import type { Alert } from '../schema';
 import type { Draft } from '../statement';
 import { endsAt, severityRank } from '../status';
@@ -8,6 +8,8 @@ import { isOvertaken } from './run';
 
 /** The CAP message and the PDF of one bulletin carry times that differ by up to about this much. */
 const SAME_BULLETIN = 2 * HOUR;
+
+const SAME_END = 15 * MINUTE;
 
 const without = (all: DistrictId[], taken: DistrictId[]): DistrictId[] =>
   all.filter((each) => !taken.includes(each));
@@ -25,9 +27,7 @@ function hasSameLevel(alert: Alert, draft: Draft): boolean {
 function isSameBulletin({ alert, settled }: Entry, draft: Draft): boolean {
   const issuedApart = Math.abs(toMillis(alert.issuedAt) - toMillis(draft.issuedAt));
   const endsAgree =
-    !alert.validUntil ||
-    !draft.validUntil ||
-    Math.abs(endsAt(alert) - endsAt(draft)) <= SAME_BULLETIN;
+    !alert.validUntil || !draft.validUntil || Math.abs(endsAt(alert) - endsAt(draft)) <= SAME_END;
   const stands = alert.status !== 'cancelled' && !settled;
   return stands && hasSameLevel(alert, draft) && issuedApart <= SAME_BULLETIN && endsAgree;
 }
@@ -50,8 +50,12 @@ function mergeCopies(entry: Entry, draft: Draft): Draft {
   const [older, newer] =
     toMillis(draft.issuedAt) < toMillis(kept.issuedAt) ? [draft, kept] : [kept, draft];
   const { validUntil, retireAt } = newer.validUntil || !older.validUntil ? newer : older;
+  // Districts that only the older copy names must not look newer than they are.
+  const { issuedAt } = without(older.districts, newer.districts).length > 0 ? older : newer;
   return {
     ...newer,
+    issuedAt,
+    effectiveFrom: toIso(Math.min(toMillis(older.effectiveFrom), toMillis(newer.effectiveFrom))),
     validUntil,
     retireAt,
     body: { ...older.body, ...newer.body },
@@ -72,8 +76,7 @@ function remainders(alert: Alert, draft: Draft, now: number): Partial<Alert>[] {
     parts.push({ districts: shared, retireAt: draft.effectiveFrom });
   }
   // At the same level an earlier end is a change of expiry, and nothing is left to resume.
-  const outlasts =
-    draft.validUntil && alert.validUntil && endsAt(alert) > endsAt(draft) + SAME_BULLETIN;
+  const outlasts = draft.validUntil && alert.validUntil && endsAt(alert) > endsAt(draft) + SAME_END;
   if (outlasts && !hasSameLevel(alert, draft)) {
     parts.push({ districts: shared, effectiveFrom: toIso(endsAt(draft)) });
   }
