@@ -1,9 +1,10 @@
 /** Builds the named targets into `dist/`, skipping any whose inputs have not changed. */
 import { execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
-import { existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { basename, join } from 'node:path';
+import { join } from 'node:path';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { build } from 'esbuild';
 
 interface Target {
@@ -14,11 +15,11 @@ interface Target {
 const SHARED_INPUTS = ['packages/core/src', 'package-lock.json', 'scripts/build.ts'];
 const NOT_INPUT = /^(node_modules|dist|android|ios|\..*|.*\.test\.tsx?)$/;
 
-function filesUnder(path: string): string[] {
-  if (basename(path).includes('.')) return [path];
+function filesUnder(path: string, skipped = NOT_INPUT): string[] {
+  if (!statSync(path).isDirectory()) return [path];
   return readdirSync(path)
-    .filter((name) => !NOT_INPUT.test(name))
-    .flatMap((name) => filesUnder(join(path, name)));
+    .filter((name) => !skipped.test(name))
+    .flatMap((name) => filesUnder(join(path, name), skipped));
 }
 
 async function buildServer(): Promise<void> {
@@ -65,6 +66,16 @@ function buildWeb(): void {
       stdio: ['ignore', 2, 2],
     },
   );
+  for (const file of filesUnder('dist/web', /^\./).filter((name) =>
+    /\.(js|css|html|ttf)$/.test(name),
+  )) {
+    const plain = readFileSync(file);
+    writeFileSync(`${file}.gz`, gzipSync(plain, { level: 9 }));
+    writeFileSync(
+      `${file}.br`,
+      brotliCompressSync(plain, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
+    );
+  }
 }
 
 const TARGETS: Record<string, Target> = {
@@ -76,7 +87,7 @@ for (const name of process.argv.slice(2)) {
   const target = TARGETS[name];
   if (!target) throw new Error(`No such target: ${name}`);
   const hash = createHash('sha1');
-  for (const file of [...target.inputs, ...SHARED_INPUTS].flatMap(filesUnder)) {
+  for (const file of [...target.inputs, ...SHARED_INPUTS].flatMap((path) => filesUnder(path))) {
     hash.update(file).update(readFileSync(file));
   }
   const stamp = { file: `dist/.${name}-inputs`, value: hash.digest('hex') };

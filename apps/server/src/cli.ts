@@ -39,6 +39,18 @@ program
     (await import('./sources/notices/command')).printReadings(files),
   );
 
+program
+  .command('backup')
+  .description('write the whole database to a new file')
+  .argument('<file>')
+  .action(async (file: string) => (await import('./db/backup')).backUp(process.env, file));
+
+program
+  .command('restore')
+  .description('fill an empty database from a backup')
+  .argument('<file>')
+  .action(async (file: string) => (await import('./db/backup')).restore(process.env, file));
+
 const desk = program.command('desk').description('enter, correct and end what the app shows');
 if (process.argv.includes('desk')) {
   (await import('./desk/commands')).addDeskCommands(desk);

@@ -38,7 +38,7 @@ export interface Server {
 
 function pruneHourly(context: Context, features: Feature[]): void {
   const prune = async (): Promise<void> => {
-    for (const feature of features) {
+    for (const feature of [...features, { prune: context.connection.tidy }]) {
       await feature
         .prune?.()
         .catch((error: unknown) => context.log.warn(`Pruning failed: ${describeError(error)}`));

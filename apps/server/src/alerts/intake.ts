@@ -5,6 +5,7 @@ import { and, eq, inArray, isNotNull, lt, lte, or } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { documents } from '../db/tables/sources';
+import { storable } from '../db/text';
 import type { Delivery, FetchedDocument, Intake } from '../ports';
 import { statementEdit } from './statements';
 import type { Revise } from './store';
@@ -65,7 +66,7 @@ export function createIntake(context: Context, revise: Revise, delivery: Deliver
     const failure = verdict.kind === 'unreadable' ? verdict : null;
     const outcome = {
       kind: verdict.kind,
-      problem: failure?.reason ?? null,
+      problem: failure && storable(failure.reason),
       tsunami: failure?.tsunami ?? false,
     };
 

@@ -20,6 +20,7 @@ const listQuery = z.object({
 });
 
 export function alertRoutes(api: Api, board: Snapshot<Board>, now: () => number): void {
+  api.shortcuts.set('/alerts', () => board.value.list({}, now()));
   api.get(
     '/alerts',
     {

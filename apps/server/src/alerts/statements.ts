@@ -3,6 +3,7 @@ import type { Statement } from '@lanka/core/alerts/statement';
 import { DAY, toIso, toMillis } from '@lanka/core/time';
 import { gt } from 'drizzle-orm';
 import type { Db } from '../db/database';
+import { storable } from '../db/text';
 import { liftings } from '../db/tables/alerts';
 import { KEPT_FOR, type Edit } from './store';
 
@@ -10,7 +11,11 @@ import { KEPT_FOR, type Edit } from './store';
 const LONGEST_RUN_GAP = 14 * DAY;
 
 /** The edit that applies what a source says, and remembers its liftings. */
-export function statementEdit(tx: Db, source: string, stated: Statement): Edit {
+export function statementEdit(tx: Db, source: string, given: Statement): Edit {
+  // One stray character from a PDF must not keep a warning out of the database.
+  const stated: Statement = JSON.parse(JSON.stringify(given), (_key, value: unknown) =>
+    typeof value === 'string' ? storable(value) : value,
+  );
   return {
     source,
     subjects: stated.drafts.map((draft) => draft.subject),

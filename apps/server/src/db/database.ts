@@ -14,6 +14,8 @@ export interface Connection {
   query(text: string, values?: unknown[]): Promise<{ rows: unknown[] }>;
   /** `onGap` is called after a reconnection, since messages sent meanwhile are lost. */
   listen(channel: string, onMessage: (payload: string) => void, onGap: () => void): Promise<void>;
+  /** Upkeep that the database does not do by itself. */
+  tidy?(): Promise<void>;
   close(): Promise<void>;
 }
 

@@ -1,3 +1,4 @@
+import { createServer, type Server } from 'node:http';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
@@ -5,6 +6,7 @@ import Fastify, {
   type FastifyBaseLogger,
   type FastifyError,
   type FastifyInstance,
+  type FastifyServerFactoryHandler,
   type RawReplyDefaultExpression,
   type RawRequestDefaultExpression,
   type RawServerDefault,
@@ -18,6 +20,18 @@ import {
 import type { Context } from '../context';
 import { describeError, Refusal } from '../errors';
 import { VERSION } from '../paths';
+import type { ReadyJson } from './ready';
+import { refuseUnstorableText } from './storable';
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    /**
+     * Addresses that are answered before the router sees them, for the reads that every phone
+     * makes at once. Each also needs its ordinary route.
+     */
+    shortcuts: Map<string, () => ReadyJson>;
+  }
+}
 
 export type Api = FastifyInstance<
   RawServerDefault,
@@ -27,19 +41,38 @@ export type Api = FastifyInstance<
   ZodTypeProvider
 >;
 
-/** Route config for reads served from memory: a whole carrier's phones can share one address. */
-export const PUBLIC_READ = { rateLimit: false } as const;
+/**
+ * Route config for reads served from memory. They have no rate limit, since a whole carrier's phones
+ * can share one address, and `ReadyJson` brings their security headers.
+ */
+export const PUBLIC_READ = { rateLimit: false, helmet: { skipRoute: true } } as const;
 
 const BODY_LIMIT = 64 * 1024;
 
+/** Longer than a proxy's usual minute, so that the proxy is the one to close. */
+const TIMEOUTS = { keepAliveTimeout: 72_000, headersTimeout: 20_000, requestTimeout: 30_000 };
+
+function serverWith(shortcuts: Api['shortcuts'], route: FastifyServerFactoryHandler): Server {
+  return createServer(TIMEOUTS, (request, response) => {
+    const ready = request.method === 'GET' && shortcuts.get(request.url ?? '');
+    if (!ready) return route(request, response);
+    const { status, headers, body } = ready().answer(request.headers);
+    response.writeHead(status, headers).end(body);
+  });
+}
+
 /** The HTTP server with what every route shares: limits, headers, errors and the OpenAPI document. */
 export async function createApi({ config, log }: Context): Promise<Api> {
+  const shortcuts: Api['shortcuts'] = new Map();
   const api = Fastify({
+    serverFactory: (route) => serverWith(shortcuts, route),
     bodyLimit: BODY_LIMIT,
-    requestTimeout: 30_000,
+    routerOptions: { maxParamLength: 200 },
     trustProxy: config.TRUST_PROXY,
     forceCloseConnections: 'idle',
   }).withTypeProvider<ZodTypeProvider>();
+  api.decorate('shortcuts', shortcuts);
+  api.addHook('preHandler', refuseUnstorableText);
   api.setValidatorCompiler(validatorCompiler);
   api.setSerializerCompiler(serializerCompiler);
 

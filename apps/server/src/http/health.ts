@@ -1,7 +1,7 @@
 import { healthSchema, type Health } from '@lanka/core/sources/schema';
 import type { Context } from '../context';
 import { VERSION } from '../paths';
-import { PUBLIC_READ, type Api } from './api';
+import type { Api } from './api';
 
 const CHECK_MS = 5000;
 
@@ -16,11 +16,15 @@ export function healthRoutes(api: Api, context: Context): void {
   }, CHECK_MS);
   context.onClose(() => clearInterval(timer));
 
-  api.get('/health', { config: PUBLIC_READ, schema: { response: { 200: healthSchema } } }, () => ({
-    status,
-    version: VERSION,
-    drill: context.drill,
-  }));
+  api.get(
+    '/health',
+    { config: { rateLimit: false }, schema: { response: { 200: healthSchema } } },
+    () => ({
+      status,
+      version: VERSION,
+      drill: context.drill,
+    }),
+  );
 
   api.get('/metrics', { schema: { hide: true } }, async (_request, reply) =>
     reply.type(context.metrics.contentType).send(await context.metrics.metrics()),

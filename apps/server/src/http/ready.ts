@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import type { IncomingHttpHeaders } from 'node:http';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { LRUCache } from 'lru-cache';
@@ -20,33 +21,59 @@ const choices = new LRUCache<string, Encoding>({
   },
 });
 
+export interface Answer {
+  status: number;
+  headers: Record<string, string>;
+  body?: Buffer;
+}
+
+/** All that a JSON reply needs. The pages' longer set would outweigh an unchanged reply. */
+const SECURITY_HEADERS = {
+  'content-security-policy': "default-src 'none'",
+  'strict-transport-security': 'max-age=31536000',
+  'x-content-type-options': 'nosniff',
+};
+
 /** A JSON reply that is serialised once, and compressed once for each encoding that is asked for. */
 export class ReadyJson {
-  readonly etag: string;
-  private readonly bodies: Partial<Record<Encoding, Buffer>> & { identity: Buffer };
+  private readonly plain: Buffer;
+  private readonly digest: string;
+  private readonly unchanged: Answer;
+  private readonly answers: Partial<Record<Encoding, Answer>> = {};
 
   /** @param sharedSeconds How long a CDN may reuse it. Phones always ask again, with the ETag. */
-  constructor(
-    value: unknown,
-    private readonly sharedSeconds: number,
-  ) {
-    this.bodies = { identity: Buffer.from(JSON.stringify(value)) };
-    this.etag = `W/"${createHash('sha1').update(this.bodies.identity).digest('base64url')}"`;
+  constructor(value: unknown, sharedSeconds: number) {
+    this.plain = Buffer.from(JSON.stringify(value));
+    this.digest = createHash('sha1').update(this.plain).digest('base64url');
+    const headers = {
+      etag: `W/"${this.digest}"`,
+      vary: 'Accept-Encoding',
+      'cache-control': `public, max-age=0, s-maxage=${sharedSeconds}`,
+    };
+    this.unchanged = { status: 304, headers };
+  }
+
+  answer(asked: IncomingHttpHeaders): Answer {
+    if (asked['if-none-match']?.includes(this.digest)) return this.unchanged;
+    const encoding = choices.memo(String(asked['accept-encoding'] ?? ''));
+    return (this.answers[encoding] ??= this.encode(encoding));
   }
 
   send(request: FastifyRequest, reply: FastifyReply): void {
-    reply.headers({
-      etag: this.etag,
-      vary: 'Accept-Encoding',
-      'cache-control': `public, max-age=0, s-maxage=${this.sharedSeconds}`,
-    });
-    if (request.headers['if-none-match']?.includes(this.etag.slice(2)))
-      return void reply.code(304).send();
+    const { status, headers, body } = this.answer(request.headers);
+    reply.code(status).headers(headers).send(body);
+  }
 
-    const encoding = choices.memo(String(request.headers['accept-encoding'] ?? ''));
-    if (encoding !== 'identity') reply.header('content-encoding', encoding);
-    this.bodies[encoding] ??= ENCODERS[encoding](this.bodies.identity);
-    reply.type('application/json; charset=utf-8').send(this.bodies[encoding]);
+  private encode(encoding: Encoding): Answer {
+    const body = ENCODERS[encoding](this.plain);
+    const headers = {
+      ...this.unchanged.headers,
+      ...SECURITY_HEADERS,
+      ...(encoding !== 'identity' && { 'content-encoding': encoding }),
+      'content-type': 'application/json; charset=utf-8',
+      'content-length': String(body.length),
+    };
+    return { status: 200, headers, body };
   }
 }
 

@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import { WEB_DIR } from '../paths';
-import { PUBLIC_READ, type Api } from './api';
+import type { Api } from './api';
 
 /** Exported files other than the page carry their content's hash in their names. */
 const HASHED = /^(_expo|assets)\//;
@@ -15,7 +15,7 @@ export async function serveWebApp(api: Api): Promise<void> {
   for (const url of ['/', '/app', '/app/*']) {
     api.get<{ Params: { '*'?: string } }>(
       url,
-      { schema: { hide: true }, config: PUBLIC_READ },
+      { schema: { hide: true }, config: { rateLimit: false } },
       (request, reply) => {
         const path = request.params['*'] ?? '';
         if (HASHED.test(path)) return reply.sendFile(path, { maxAge: '1y', immutable: true });

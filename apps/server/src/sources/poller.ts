@@ -2,6 +2,7 @@ import { HOUR, MINUTE, SECOND } from '@lanka/core/time';
 import { and, eq, inArray, isNull, lte, or } from 'drizzle-orm';
 import type { Context } from '../context';
 import { sourceStates } from '../db/tables/sources';
+import { storable } from '../db/text';
 import { describeError } from '../errors';
 import { FetchFailure, retryAfterMs } from './fetcher';
 import { createPoll } from './poll';
@@ -68,7 +69,7 @@ export async function createPoller(context: Context, placed: PlacedSource[]): Pr
       };
     } catch (error) {
       if (stopping.signal.aborted) return { memo: poll.memo };
-      const problem = describeError(error).replaceAll('\0', '').slice(0, 200);
+      const problem = storable(describeError(error).slice(0, 200));
       const failures = state.failures + 1;
       log.warn(`${source.id}: ${problem}`);
       return {

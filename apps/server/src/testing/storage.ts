@@ -1,6 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { existsSync, readFileSync } from 'node:fs';
-import { cp, mkdtemp, readdir, rename, rm } from 'node:fs/promises';
+import { cp, mkdtemp, rename, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
@@ -18,10 +18,7 @@ const scratch = (): Promise<string> => mkdtemp(join(tmpdir(), 'lanka-info-test-'
 
 /** Copying a migrated database takes a tenth of the time of making one. */
 async function embeddedTemplate(): Promise<string> {
-  const hash = createHash('sha1');
-  for (const name of await readdir(MIGRATIONS_DIR)) {
-    if (name.endsWith('.sql')) hash.update(readFileSync(join(MIGRATIONS_DIR, name)));
-  }
+  const hash = createHash('sha1').update(readFileSync(join(MIGRATIONS_DIR, 'meta/_journal.json')));
   const template = join(PACKAGE_ROOT, '.cache', `database-${hash.digest('hex')}`);
   if (existsSync(template)) return template;
   const unfinished = `${template}-${randomBytes(4).toString('hex')}`;
