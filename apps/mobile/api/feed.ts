@@ -10,6 +10,8 @@ interface Feed<Data> {
   params?: Record<string, string | number | boolean | null | undefined>;
   /** Checks both the server's reply and the saved copy. */
   schema: z.ZodType<Data>;
+  /** Its saved copy is never dropped to make room for another. */
+  vital?: boolean;
 }
 
 export interface FeedQuery<Data> {
@@ -21,7 +23,7 @@ export interface FeedQuery<Data> {
  * Query options for a GET whose last good reply is kept on the phone. The saved copy shows, with
  * its own time, while the request runs; the query itself resolves only with the server's answer.
  */
-export function feedQuery<Data>({ key, path, params, schema }: Feed<Data>): FeedQuery<Data> {
+export function feedQuery<Data>({ key, path, params, schema, vital }: Feed<Data>): FeedQuery<Data> {
   const name = hashKey(key);
 
   async function showSaved({ client }: QueryFunctionContext): Promise<void> {
@@ -42,7 +44,7 @@ export function feedQuery<Data>({ key, path, params, schema }: Feed<Data>): Feed
         const headers = { 'Cache-Control': 'max-age=0' };
         const { data: reply } = await api.get<unknown>(path, { params, headers });
         const data = schema.parse(reply);
-        void saveReply(name, { at: Date.now(), reply });
+        void saveReply(name, { at: Date.now(), reply }, vital);
         return data;
       } catch (error) {
         throw await explainFailure(error);

@@ -12,8 +12,8 @@ const INDEX = 'replies';
 const savedSchema = z.object({ at: z.number(), reply: z.unknown() });
 export type SavedReply = z.infer<typeof savedSchema>;
 
-/** Each row's name and length, the last written first. */
-const indexSchema = z.array(z.tuple([z.string(), z.number()]));
+/** The last rows in it are the first to be dropped. */
+const indexSchema = z.array(z.object({ row: z.string(), size: z.number(), vital: z.boolean() }));
 
 async function readRow<T>(row: string, schema: z.ZodType<T>): Promise<T | null> {
   try {
@@ -23,13 +23,15 @@ async function readRow<T>(row: string, schema: z.ZodType<T>): Promise<T | null> 
   }
 }
 
-async function writeRow(row: string, text: string): Promise<void> {
-  const older = ((await readRow(INDEX, indexSchema)) ?? []).filter(([name]) => name !== row);
-  const index = [[row, text.length] as const, ...older];
+async function writeRow(row: string, text: string, vital: boolean): Promise<void> {
+  const older = ((await readRow(INDEX, indexSchema)) ?? []).filter((each) => each.row !== row);
+  const index = [{ row, size: text.length, vital }, ...older].sort(
+    (a, b) => Number(b.vital) - Number(a.vital),
+  );
   let total = 0;
-  const kept = index.filter(([, size], at) => (total += size) <= TOTAL_LETTERS && at < MAX_ROWS);
+  const kept = index.filter(({ size }, at) => (total += size) <= TOTAL_LETTERS && at < MAX_ROWS);
 
-  for (const [dropped] of index.slice(kept.length)) await AsyncStorage.removeItem(dropped);
+  for (const dropped of index.slice(kept.length)) await AsyncStorage.removeItem(dropped.row);
   await AsyncStorage.setItem(INDEX, JSON.stringify(kept));
   await AsyncStorage.setItem(row, text);
 }
@@ -47,9 +49,9 @@ export function loadReply(name: string): Promise<SavedReply | null> {
 }
 
 /** Saves one query's reply in its own row, and drops the rows that were refreshed longest ago. */
-export async function saveReply(name: string, saved: SavedReply): Promise<void> {
+export async function saveReply(name: string, saved: SavedReply, vital = false): Promise<void> {
   const text = JSON.stringify(saved);
-  if (text.length <= ROW_LETTERS) await inTurn(() => writeRow(PREFIX + name, text));
+  if (text.length <= ROW_LETTERS) await inTurn(() => writeRow(PREFIX + name, text, vital));
 }
 
 export function forgetReplies(): Promise<void> {

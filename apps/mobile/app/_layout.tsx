@@ -4,6 +4,8 @@ import type { ReactElement } from 'react';
 import { Providers } from '@/components/shell/Providers';
 import { Runtimes } from '@/components/shell/Runtimes';
 
+export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
+
 export default function RootLayout(): ReactElement {
   return (
     <Providers>

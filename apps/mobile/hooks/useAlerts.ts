@@ -10,6 +10,7 @@ export const alertsQuery = feedQuery({
   key: [...ALERTS_KEY, 'live'],
   path: '/alerts',
   schema: listOf(alertSchema),
+  vital: true,
 });
 
 export function useAlerts(): UseQueryResult<List<Alert>> {

@@ -1,4 +1,5 @@
 import { sourceStatusSchema, type SourceStatus } from '@lanka/core/sources/schema';
+import { MINUTE } from '@lanka/core/time';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { feedQuery, listOf, type List } from '@/api/feed';
 
@@ -8,6 +9,7 @@ export const sourcesQuery = feedQuery({
   schema: listOf(sourceStatusSchema),
 });
 
+/** Asked for more often than a source goes stale, or the phone would blame it for an old copy. */
 export function useSources(): UseQueryResult<List<SourceStatus>> {
-  return useQuery(sourcesQuery);
+  return useQuery({ ...sourcesQuery, refetchInterval: 3 * MINUTE });
 }

@@ -1,21 +1,25 @@
-import { navigationText } from '@lanka/core/locales/navigation';
+import { alertScreenText } from '@lanka/core/locales/alertScreens';
+import { commonText } from '@lanka/core/locales/common';
 import type { ReactElement } from 'react';
-import { AlertCard } from '@/components/alerts/AlertCard';
-import { FeedList } from '@/components/ui/FeedList';
+import { refreshShown } from '@/api/queryClient';
+import { AlertList } from '@/components/alerts/AlertList';
+import { IconButton } from '@/components/ui/IconButton';
+import { LastUpdated } from '@/components/ui/QueryStatus';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { useAlerts } from '@/hooks/useAlerts';
 import { useText } from '@/hooks/useText';
 
 export default function Alerts(): ReactElement {
-  const query = useAlerts();
   return (
-    <TabScreen title={useText(navigationText)('alerts')} scroll={false}>
-      <FeedList
-        query={query}
-        items={query.data?.items ?? []}
-        keyOf={(alert) => alert.id}
-        renderItem={(alert) => <AlertCard alert={alert} />}
-      />
+    <TabScreen
+      title={useText(alertScreenText)('alerts')}
+      subtitle={<LastUpdated query={useAlerts()} />}
+      action={
+        <IconButton icon="refresh" label={useText(commonText)('refresh')} onPress={refreshShown} />
+      }
+      scroll={false}
+    >
+      <AlertList />
     </TabScreen>
   );
 }

@@ -14,7 +14,9 @@ export function SectionTiles({ sections }: { sections: Section[] }): ReactElemen
   const language = useLanguage();
   const { width, fontScale } = useWindowDimensions();
   const fitting = Math.floor((width - 22) / (TILE_WIDTH[language] * fontScale));
-  const columns = Math.min(4, Math.max(1, fitting));
+  const most = Math.min(4, Math.max(1, fitting));
+  // One column fewer, where that saves a tile from standing alone in the last row.
+  const columns = most > 2 && sections.length % most === 1 ? most - 1 : most;
 
   return (
     <View className="-mx-[5px] flex-row flex-wrap gap-y-3">

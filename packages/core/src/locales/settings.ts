@@ -2,6 +2,7 @@ import { defineCatalog } from './catalog';
 
 /** First launch and Settings. */
 export const settingsText = defineCatalog({
+  welcome: { en: 'Welcome', si: 'ආයුබෝවන්', ta: 'வணக்கம்' },
   tagline: {
     en: 'Flood, landslide and weather warnings for your district, in your language.',
     si: 'ඔබේ දිස්ත්‍රික්කයේ ගංවතුර, නායයෑම් සහ කාලගුණ අනතුරු ඇඟවීම් ඔබේ භාෂාවෙන්.',

@@ -1,0 +1,55 @@
+import type { DistrictId } from '@lanka/core/places/districts';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import type { ColorName } from '@/constants/theme';
+import { useColors } from '@/hooks/useColors';
+import { MAP_SIZE, OUTLINES } from './projection';
+
+interface Props extends PropsWithChildren {
+  /** What a screen reader says in place of the picture. */
+  label: string;
+  height: number;
+  fills?: Partial<Record<DistrictId, ColorName>>;
+  /** The colour of every other district. */
+  land?: ColorName;
+  /** In map units. A small map needs a wider line. */
+  borderWidth?: number;
+  onPressDistrict?: (district: DistrictId) => void;
+}
+
+/** The whole island by district. Children are SVG drawn on top, placed with `project`. */
+export function DistrictMap({
+  label,
+  height,
+  fills = {},
+  land = 'line',
+  borderWidth = 1,
+  onPressDistrict,
+  children,
+}: Props): ReactElement {
+  const colors = useColors();
+  return (
+    <View accessible role="img" aria-label={label}>
+      <Svg
+        height={height}
+        width={(height * MAP_SIZE.width) / MAP_SIZE.height}
+        viewBox={`0 0 ${MAP_SIZE.width} ${MAP_SIZE.height}`}
+      >
+        {OUTLINES.map(({ id, path }) => (
+          <Path
+            key={id}
+            testID={`district-${id}`}
+            d={path}
+            fill={colors[fills[id] ?? land]}
+            stroke={colors.surface}
+            strokeWidth={borderWidth}
+            strokeLinejoin="round"
+            {...(onPressDistrict && { onPress: () => onPressDistrict(id) })}
+          />
+        ))}
+        {children}
+      </Svg>
+    </View>
+  );
+}
