@@ -20,6 +20,8 @@ const project = (platform) => ({
     '\\.css$': '<rootDir>/testing/emptyStyles.ts',
     '^@/(.*)$': '<rootDir>/$1',
   },
+  // Added to the preset's own rule, which skips the .mjs files that d3 ships.
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`/node_modules/(?!(${UNCOMPILED.join('|')})/)`],
   // A feature mocks its native modules by adding a file to this folder.
   setupFilesAfterEnv: readdirSync(join(__dirname, 'testing/setup')).map(
