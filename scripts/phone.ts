@@ -4,7 +4,7 @@ import { existsSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { networkInterfaces } from 'node:os';
 
-const DEFAULT_PORT = ;
+const DEFAULT_PORT = 3000;
 
 if (existsSync('.env')) process.loadEnvFile();
 
