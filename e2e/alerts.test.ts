@@ -127,9 +127,20 @@ test('saved alerts outlast a dead server and a lost network, which read differen
   await screenshot(page, 'alerts-server-down');
 
   await page.context().setOffline(true);
-  await page.getByRole('button', { name: 'Try again' }).click();
   await page.getByText('Your phone is offline').waitFor();
   expect(await cardTexts(page)).toHaveLength(3);
+  await page.context().close();
+});
+
+test('an alert opens after the network is lost', async () => {
+  const page = await newPhone(browser);
+  await settleIn(page, server.url, 'en', 'ratnapura');
+  await (await page.waitForResponse((reply) => decodeURI(reply.url()).includes('[id]'))).finished();
+  await page.context().setOffline(true);
+  await cards(page).click();
+  await page.getByRole('button', { name: 'Call 117' }).waitFor();
+  await page.getByText('Your phone is offline').filter({ visible: true }).waitFor();
+  expect(await page.getByText('Eheliyagoda', { exact: true }).isVisible()).toBe(true);
   await page.context().close();
 });
 

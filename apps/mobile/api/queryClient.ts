@@ -26,11 +26,16 @@ export const queryClient = new QueryClient({
   },
 });
 
-/** Refreshes what is on screen when the app comes forward or the network returns. */
+/** Refreshes what is on screen when the app comes forward or the network changes. */
 export function refreshOnReturn(): () => void {
   const subscriptions = [
     AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active')),
-    addNetworkStateListener((state) => onlineManager.setOnline(isOnline(state))),
+    addNetworkStateListener((state) => {
+      const lost = onlineManager.isOnline() && !isOnline(state);
+      onlineManager.setOnline(isOnline(state));
+      // These requests fail, so screens say "offline" now and not at their next refresh.
+      if (lost) void refreshShown();
+    }),
   ];
   return () => subscriptions.forEach((subscription) => subscription.remove());
 }

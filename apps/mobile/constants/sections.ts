@@ -1,9 +1,10 @@
 import type { navigationText } from '@lanka/core/locales/navigation';
+import type { Href } from 'expo-router';
 import type { IconName } from '@/components/ui/Icon';
 
 export interface Section {
   name: Parameters<ReturnType<typeof navigationText>>[0];
-  route: string;
+  route: Href;
   icon: IconName;
   group: 'daily' | 'government' | 'tools';
 }

@@ -5,6 +5,7 @@ import { RemindersRuntime } from '@/components/cricket/RemindersRuntime';
 import { NotificationsRuntime } from '@/components/notifications/NotificationsRuntime';
 import { RatesRuntime } from '@/components/rates/RatesRuntime';
 import { useLanguage } from '@/hooks/useLanguage';
+import { preloadAlertScreens } from './preload';
 
 /** The work that goes on whichever screen is open. None of it draws anything. */
 export function Runtimes(): ReactElement {
@@ -12,6 +13,7 @@ export function Runtimes(): ReactElement {
   useEffect(() => {
     if (Platform.OS === 'web') document.documentElement.lang = language;
   }, [language]);
+  useEffect(preloadAlertScreens, []);
 
   return (
     <>

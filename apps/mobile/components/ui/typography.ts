@@ -18,6 +18,9 @@ const LEADING: Record<Language, number> = { en: 1.35, si: 1.6, ta: 1.6 };
 /** Tamil words run long and its letters are wide, so it is set smaller for the same weight. */
 const SCALE: Record<Language, number> = { en: 1, si: 1, ta: 0.92 };
 
+/** Keeps a Sinhala or Tamil title on one line of a 320 dp screen. */
+const TITLE_SCALE = 0.86;
+
 /** By the letters and not by the chosen language, since screens mix all three. */
 export function scriptOf(text: string): Language {
   if (/[\u0d80-\u0dff]/.test(text)) return 'si';
@@ -28,6 +31,7 @@ export function metrics(
   variant: Variant,
   script: Language,
 ): { fontSize: number; lineHeight: number } {
-  const fontSize = Math.round(VARIANTS[variant].size * SCALE[script]);
+  const scale = variant === 'title' && script !== 'en' ? TITLE_SCALE : SCALE[script];
+  const fontSize = Math.round(VARIANTS[variant].size * scale);
   return { fontSize, lineHeight: Math.ceil(fontSize * LEADING[script]) };
 }

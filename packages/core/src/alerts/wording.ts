@@ -144,7 +144,7 @@ export function alertValidity(
   return `${t(style.dated ? 'from' : 'starts', at(alert.effectiveFrom))} · ${end}`;
 }
 
-/** When it was issued and how long it holds. A current reading has a time and no validity. */
+/** When it was issued and how long it holds, a line each. A current reading has a time and no validity. */
 export function alertTimes(
   alert: Alert,
   language: Language,
@@ -158,7 +158,7 @@ export function alertTimes(
     ? t('recorded', at(alert.measurement?.at ?? alert.issuedAt))
     : t('issued', at(alert.issuedAt));
   if (isReading && !ending(alert, now)) return start;
-  return `${start} · ${alertValidity(alert, language, now, style)}`;
+  return `${start}\n${alertValidity(alert, language, now, style)}`;
 }
 
 /** `Reading: 7.52 m, rising`, or `No reading since…` once the measurement is 6 hours old. */

@@ -1,0 +1,2 @@
+/** A phone build holds every screen already. */
+export function preloadAlertScreens(): void {}
