@@ -28,6 +28,7 @@ export default defineConfig({
       suite('corpus', { include: [CORPUS] }),
       suite('browser', { include: ['e2e/*.test.ts'] }),
       suite('faults', { include: [FAULTS], testTimeout: 600_000 }),
+      suite('install', { include: ['e2e/install/*.test.ts'], testTimeout: 1_200_000 }),
       suite('postgres', {
         include: [SERVER, CLUSTER],
         exclude: [CORPUS],
