@@ -4,7 +4,7 @@ import typescript from 'typescript-eslint';
 
 const TESTS = ['**/*.test.{ts,tsx}'];
 const SERVER = './apps/server/src';
-const FEATURES = ['accounts', 'alerts', 'cricket', 'desk', 'feeds', 'push', 'rates', 'weather'];
+const FEATURES = ['alerts', 'desk', 'push'];
 
 /** Features meet only in `features.ts`, and the shared layers know none of them. */
 const zones = FEATURES.map((feature) => ({

@@ -8,7 +8,7 @@ if (existsSync('.env')) process.loadEnvFile();
 
 // Each command loads its own code, so that `read` and `--help` start without the server's.
 const program = new Command('lanka-info')
-  .description('Sri Lanka Public Information: the backend, its readers and the operator’s desk')
+  .description('Sri Lanka Public Information: the backend and its readers')
   .version(VERSION);
 
 program
@@ -50,14 +50,6 @@ program
   .description('fill an empty database from a backup')
   .argument('<file>')
   .action(async (file: string) => (await import('./db/backup')).restore(process.env, file));
-
-const desk = program.command('desk').description('enter, correct and end what the app shows');
-if (process.argv.includes('desk')) {
-  (await import('./desk/commands')).addDeskCommands(desk);
-  (await import('./rates/commands')).addRatesCommands(desk);
-  (await import('./cricket/commands')).addCricketCommands(desk);
-  (await import('./feeds/commands')).addFeedsCommands(desk);
-}
 
 try {
   await program.parseAsync();

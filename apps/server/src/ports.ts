@@ -1,30 +1,22 @@
 // The types through which features use each other. `features.ts` joins them.
 import type { Alert } from '@lanka/core/alerts/schema';
 import type { Draft, Statement, Verdict } from '@lanka/core/alerts/statement';
-import type { UnreadNotice } from '@lanka/core/sources/schema';
-import type { FastifyRequest } from 'fastify';
-import type { Db } from './db/database';
 
 export interface Revision {
   alert: Alert;
   /** The revision before it. It may have ended, or have been first read after its end. */
   previous: Alert | null;
-  /** The alerts whose districts this revision takes over, as they stood before it. */
-  forerunners: Alert[];
 }
 
-/** Called inside the transaction that stores the change, so the duty to tell commits with it. */
-export interface Delivery {
-  alertsRevised(tx: Db, revisions: Revision[]): Promise<void>;
-  noticeUnread(tx: Db, notice: UnreadNotice): Promise<void>;
-}
-
-export interface FetchedDocument {
-  source: string;
+export interface Origin {
   url: string;
-  bytes: Uint8Array;
   /** When the publisher put it up, where the address or the listing says. */
   postedAt: number | null;
+}
+
+export interface FetchedDocument extends Origin {
+  source: string;
+  bytes: Uint8Array;
 }
 
 export type DocumentReader = (document: FetchedDocument) => Promise<Verdict>;
@@ -39,19 +31,11 @@ export interface Intake {
   apply(source: string, statement: Statement): Promise<void>;
 }
 
-/** What the desk can do with alerts. With `dryRun`, the same revisions come back unstored. */
+/** What the desk can do with alerts. */
 export interface AlertEditor {
   /** Starts an alert, and ends the one that it replaces. */
-  enter(
-    draft: Omit<Draft, 'subject'>,
-    options?: { replaces?: string; dryRun?: boolean },
-  ): Promise<Revision[]>;
-  correct(
-    id: string,
-    fields: Partial<Omit<Draft, 'subject' | 'issuedAt'>>,
-    options?: { dryRun?: boolean },
-  ): Promise<Revision[]>;
-  cancel(id: string, options?: { dryRun?: boolean }): Promise<Revision[]>;
+  enter(draft: Omit<Draft, 'subject'>, replaces?: string): Promise<Revision[]>;
+  cancel(id: string): Promise<Revision[]>;
   /** Takes down the banner of an unread notice. */
   dismissNotice(id: string): Promise<void>;
   /** Runs today's readers over the documents kept since then, oldest first. */
@@ -64,8 +48,3 @@ export interface AlertFeed {
   /** Calls back with the alerts that changed, once this process's `/alerts` shows them. */
   onChange(listener: (alerts: Alert[]) => void): void;
 }
-
-/** The signed-in account that a request speaks for. Null without a token; a bad one is a 401. */
-export type Identify = (
-  request: FastifyRequest,
-) => Promise<{ accountId: string; sessionId: string } | null>;

@@ -77,7 +77,7 @@ async function assemble(
     onClose,
   };
 
-  const { features, alerts } = await createFeatures(context);
+  const { features, alerts } = createFeatures(context);
   const sources = placeSources(
     features.flatMap((feature) => feature.sources ?? []),
     context,
@@ -101,7 +101,6 @@ async function assemble(
     });
 
   if (config.ROLE !== 'api') {
-    for (const feature of features) await feature.work?.();
     if (!options.manualPolling) poller.start();
     pruneHourly(context, features);
   }

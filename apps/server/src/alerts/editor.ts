@@ -1,7 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import type { Entry, Ledger } from '@lanka/core/alerts/lifecycle/ledger';
 import { isActive } from '@lanka/core/alerts/status';
-import { alertTitle } from '@lanka/core/alerts/title';
 import { and, eq, gte, isNotNull } from 'drizzle-orm';
 import type { Context } from '../context';
 import { alerts } from '../db/tables/alerts';
@@ -26,7 +25,6 @@ export function createEditor(
 
   async function edit(
     id: string | undefined,
-    dryRun: boolean | undefined,
     change: (ledger: Ledger, target: () => Entry) => unknown,
   ): Promise<Revision[]> {
     const rows = id
@@ -35,7 +33,6 @@ export function createEditor(
     const revisions = await db.transaction((tx) =>
       revise(tx, {
         subjects: rows.map((row) => row.subject),
-        dryRun,
         change(ledger) {
           change(ledger, () => {
             const entry = ledger.entries.find(({ alert }) => alert.id === id);
@@ -50,8 +47,8 @@ export function createEditor(
   }
 
   return {
-    enter: (draft, { replaces, dryRun } = {}) =>
-      edit(replaces, dryRun, (ledger, target) => {
+    enter: (draft, replaces) =>
+      edit(replaces, (ledger, target) => {
         ledger.open({
           ...draft,
           subject: `${draft.category}:desk-${randomBytes(3).toString('hex')}`,
@@ -62,19 +59,8 @@ export function createEditor(
         }
       }),
 
-    correct: (id, fields, { dryRun } = {}) =>
-      edit(id, dryRun, (ledger, target) => {
-        const { alert } = target();
-        if (alert.status === 'cancelled')
-          throw new Refusal(409, 'cancelled', 'A cancelled alert stays cancelled');
-        const reworded = fields.severity || fields.hazard || fields.site;
-        const title =
-          fields.title ?? (reworded ? alertTitle({ ...alert, ...fields }) : alert.title);
-        ledger.amend(target(), { ...fields, title }, true);
-      }),
-
-    cancel: (id, { dryRun } = {}) =>
-      edit(id, dryRun, (ledger, target) => ledger.amend(target(), { status: 'cancelled' }, true)),
+    cancel: (id) =>
+      edit(id, (ledger, target) => ledger.amend(target(), { status: 'cancelled' }, true)),
 
     async dismissNotice(id) {
       const found = await db

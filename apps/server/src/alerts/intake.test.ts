@@ -6,7 +6,7 @@ import { createAlerts } from './feature';
 
 const clock = testClock('2027-01-06T16:00:00+05:30');
 const UNREADABLE = { kind: 'unreadable', reason: 'A scan' };
-let server, alerts, delivery, read;
+let server, alerts, read;
 
 const aDocument = (name, postedAt = clock.now()) => ({
   source: 'list',
@@ -30,9 +30,8 @@ const listed = async () => {
 
 beforeEach(async () => {
   server = await startTestServer({ clock });
-  delivery = { alertsRevised: vi.fn(), noticeUnread: vi.fn() };
   read = vi.fn();
-  alerts = createAlerts(server.context, delivery, read);
+  alerts = createAlerts(server.context, read);
 });
 afterEach(() => server.close());
 
@@ -49,7 +48,6 @@ test('an unreadable notice cancels nothing, and stays flagged until a later one 
   );
   expect(await listed()).toMatchObject([{ status: 'active' }]);
   expect((await unread()).sort()).toEqual(['scan', 'tsunami']);
-  expect(delivery.noticeUnread).toHaveBeenCalledTimes(2);
 
   clock.advance(HOUR);
   await alerts.intake.accept(aDocument('later'), aWarning());
@@ -64,17 +62,17 @@ test('a notice dated next year is flagged instead of shown for a year', async ()
   expect([await listed(), await unread()]).toEqual([[], ['misprint']]);
 });
 
-test('an alert and the duty to deliver it commit together or not at all', async () => {
-  delivery.alertsRevised.mockRejectedValueOnce(new Error('The queue failed'));
+test('a document and its alerts commit together or not at all', async () => {
   const document = aDocument('notice');
   const warning = aWarning({ body: { en: 'Stray\0 character' } });
-  await expect(alerts.intake.accept(document, warning)).rejects.toThrow('The queue failed');
+  await expect(alerts.intake.accept(document, aWarning({ sourceUrl: 'nowhere' }))).rejects.toThrow(
+    'sourceUrl',
+  );
   expect([await listed(), await alerts.intake.known([document.url])]).toEqual([[], new Set()]);
 
   await alerts.intake.accept(document, warning);
   await alerts.intake.accept(document, warning);
   expect(await listed()).toMatchObject([{ revision: 1, body: { en: 'Stray character' } }]);
-  expect(delivery.alertsRevised).toHaveBeenCalledTimes(2);
 });
 
 test('a fixed reader reads the kept documents again, but revives nothing that the desk ended', async () => {

@@ -1,12 +1,12 @@
 import { createHash } from 'node:crypto';
 import type { Statement, Verdict } from '@lanka/core/alerts/statement';
-import { DAY, toIso, toMillis } from '@lanka/core/time';
+import { DAY, toMillis } from '@lanka/core/time';
 import { and, eq, inArray, isNotNull, lt, lte, or } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { documents } from '../db/tables/sources';
 import { storable } from '../db/text';
-import type { Delivery, FetchedDocument, Intake } from '../ports';
+import type { FetchedDocument, Intake } from '../ports';
 import { statementEdit } from './statements';
 import type { Revise } from './store';
 
@@ -31,7 +31,7 @@ function plausible(verdict: Verdict, now: number): Verdict {
   return { kind: 'unreadable', reason: 'It is dated in the future', tsunami };
 }
 
-export function createIntake(context: Context, revise: Revise, delivery: Delivery): Intake {
+export function createIntake(context: Context, revise: Revise): Intake {
   const { db, changes } = context;
 
   /** A notice that is read takes down the banners of those posted before it was issued. */
@@ -92,17 +92,10 @@ export function createIntake(context: Context, revise: Revise, delivery: Deliver
         set: { ...outcome, unread: failure ? undefined : false },
       });
 
-    if (unread)
-      await delivery.noticeUnread(tx, {
-        id,
-        source,
-        url,
-        seenAt: toIso(now),
-        tsunami: outcome.tsunami,
-      });
     // A whole copy from the same address stands in for one that was cut short.
     if (!failure) await tx.update(documents).set({ unread: false }).where(eq(documents.url, url));
-    if ('drafts' in verdict) {
+    const reposted = copies.length > 0 && copies.every((copy) => copy.id !== id);
+    if ('drafts' in verdict && !reposted) {
       await revise(tx, statementEdit(tx, source, verdict));
       await clearUnread(tx, source, verdict);
     }

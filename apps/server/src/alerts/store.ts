@@ -6,7 +6,7 @@ import { gt, inArray, isNull, lt, or, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { alertRevisions, alerts, liftings } from '../db/tables/alerts';
-import type { Delivery, Revision } from '../ports';
+import type { Revision } from '../ports';
 
 /** How long ended alerts and liftings are kept. */
 export const KEPT_FOR = 90 * DAY;
@@ -15,14 +15,13 @@ export interface Edit {
   /** Subjects whose ended alerts matter too. Those that ended lately or not at all always do. */
   subjects?: string[];
   source?: string;
-  dryRun?: boolean;
   change(ledger: Ledger): Promise<void> | void;
 }
 
 /** The one way in which alerts change. The caller supplies the transaction. */
 export type Revise = (tx: Db, edit: Edit) => Promise<Revision[]>;
 
-export function createReviser(context: Context, delivery: Delivery): Revise {
+export function createReviser(context: Context): Revise {
   async function save(tx: Db, { entry }: Change, source: string | undefined): Promise<void> {
     const { alert } = entry;
     const now = context.now();
@@ -42,7 +41,7 @@ export function createReviser(context: Context, delivery: Delivery): Revise {
       .values({ alertId: alert.id, revision: alert.revision, alert, storedAt: now });
   }
 
-  return async (tx, { subjects = [], source, dryRun, change }) => {
+  return async (tx, { subjects = [], source, change }) => {
     // Writers take turns, across processes: two sources can speak of one alert.
     await tx.execute(sql`select pg_advisory_xact_lock(hashtext('alerts'))`);
     const now = context.now();
@@ -67,18 +66,10 @@ export function createReviser(context: Context, delivery: Delivery): Revise {
       const alert = alertSchema.parse({ ...entry.alert, drill: context.drill || undefined });
       return { entry: { ...entry, alert }, previous };
     });
-    const revisions = changes.map(({ entry: { alert }, previous }) => {
-      const taken = alert.continues?.filter((id) => !previous?.continues?.includes(id));
-      return {
-        alert,
-        previous,
-        forerunners: rows.filter(({ id }) => taken?.includes(id)).map((row) => row.alert),
-      };
-    });
-    if (dryRun || changes.length === 0) return revisions;
+    const revisions = changes.map(({ entry, previous }) => ({ alert: entry.alert, previous }));
+    if (changes.length === 0) return revisions;
 
     for (const each of changes) await save(tx, each, source);
-    await delivery.alertsRevised(tx, revisions);
     await context.changes.announce(tx, 'alerts');
     return revisions;
   };

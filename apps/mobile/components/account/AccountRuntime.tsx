@@ -1,3 +1,0 @@
-export function AccountRuntime(): null {
-  return null;
-}

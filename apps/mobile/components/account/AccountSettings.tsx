@@ -1,3 +1,0 @@
-export function AccountSettings(): null {
-  return null;
-}

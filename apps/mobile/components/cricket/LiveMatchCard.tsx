@@ -1,3 +1,0 @@
-export function LiveMatchCard(): null {
-  return null;
-}

@@ -1,3 +1,0 @@
-export function RemindersRuntime(): null {
-  return null;
-}

@@ -1,3 +1,0 @@
-export function TopHeadlines(): null {
-  return null;
-}

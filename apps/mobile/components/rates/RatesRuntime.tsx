@@ -1,3 +1,0 @@
-export function RatesRuntime(): null {
-  return null;
-}

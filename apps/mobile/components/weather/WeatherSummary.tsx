@@ -1,3 +1,0 @@
-export function WeatherSummary(): null {
-  return null;
-}
