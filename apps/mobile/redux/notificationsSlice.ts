@@ -1,10 +1,27 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { heldSchema } from '@lanka/core/notifications/whoIsTold';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
-export const storedNotificationsSchema = z.object({});
+export const storedNotificationsSchema = z.object({
+  /** Null until the first list of alerts has been looked through. */
+  held: z.record(z.string(), heldSchema).nullable(),
+  noticesTold: z.array(z.string()),
+  backgroundCheckAt: z.number().nullable(),
+});
+type NotificationsState = z.infer<typeof storedNotificationsSchema>;
 
 export const notificationsSlice = createSlice({
   name: 'notifications',
-  initialState: {},
-  reducers: {},
+  initialState: (): NotificationsState => ({
+    held: null,
+    noticesTold: [],
+    backgroundCheckAt: null,
+  }),
+  reducers: {
+    checkRecorded(state, { payload }: PayloadAction<Partial<NotificationsState>>) {
+      Object.assign(state, payload);
+    },
+  },
 });
+
+export const { checkRecorded } = notificationsSlice.actions;

@@ -1,3 +1,24 @@
-export function NotificationRows(): null {
-  return null;
+import { navigationText } from '@lanka/core/locales/navigation';
+import { notificationText } from '@lanka/core/locales/notifications';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Card } from '@/components/ui/Card';
+import { LinkRow } from '@/components/ui/LinkRow';
+import { useText } from '@/hooks/useText';
+
+export function NotificationRows(): ReactElement {
+  return (
+    <Card rows>
+      <LinkRow
+        icon="notifications"
+        label={useText(navigationText)('notifications')}
+        onPress={() => router.push('/notifications')}
+      />
+      <LinkRow
+        icon="shield-checkmark"
+        label={useText(notificationText)('status')}
+        onPress={() => router.push('/notifications/status')}
+      />
+    </Card>
+  );
 }

@@ -7,10 +7,7 @@ import { useText } from '@/hooks/useText';
 
 const TOPICS = [
   ['warnings', ['warnings.sources', 'warnings.limits']],
-  [
-    'privacy',
-    ['privacy.phone', 'privacy.push', 'privacy.account', 'privacy.location', 'privacy.never'],
-  ],
+  ['privacy', ['privacy.phone']],
   ['translations', ['translations.note']],
 ] as const;
 
@@ -22,13 +19,6 @@ const CREDITS = [
     'Survey Department of Sri Lanka and OCHA (CC BY-IGO), through nuuuwan/lk_admin_regions and prabhavalabs/lanka-data-layer (MIT)',
   ],
   ['places', 'Maduka Jayalath (MIT); GeoNames (CC BY 4.0)'],
-  ['weather', 'Department of Meteorology; NBRO; NOAA and USGS (public domain)'],
-  ['postal', 'Sri Lanka Post, through AbQaadir/lankapost (MIT) and paXindu; Maduka Jayalath (MIT)'],
-  [
-    'holidays',
-    'Central Bank of Sri Lanka, through Sasitha-Ruvin/lk-holidays; Dilshan-H/srilanka-holidays and vacanza/holidays (MIT)',
-  ],
-  ['rates', 'Inland Revenue Department; PUCSL; NWSDB; Central Bank of Sri Lanka'],
   ['type', 'Noto Sans Sinhala and Tamil (SIL Open Font License); Ionicons (MIT)'],
 ] as const;
 

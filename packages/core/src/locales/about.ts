@@ -27,26 +27,6 @@ export const aboutText = defineCatalog({
     si: 'ඔබේ තේරීම් සහ නවතම ලැයිස්තු මෙම දුරකථනයේ තබා ගනී. යෙදුම සම්බන්ධ වන්නේ එහිම සේවාදායකයට පමණි. දැන්වීම් හෝ ලුහුබැඳීම් නැත.',
     ta: 'உங்கள் தெரிவுகளும் அண்மைய பட்டியல்களும் இத்தொலைபேசியில் வைக்கப்படும். செயலி தனது சேவையகத்துடன் மட்டுமே தொடர்புகொள்ளும். விளம்பரமோ பின்தொடர்தலோ இல்லை.',
   },
-  'privacy.push': {
-    en: 'Where push is set up, the server keeps this phone’s push token, language, home and alert choices. Google or Apple carries the notification.',
-    si: 'තල්ලු දැනුම්දීම් සක්‍රිය නම්, මෙම දුරකථනයේ දැනුම්දීම් කේතය, භාෂාව, පදිංචි ප්‍රදේශය සහ ඇඟවීම් තේරීම් සේවාදායකයේ තබා ගනී. දැනුම්දීම ගෙන එන්නේ Google හෝ Apple විසිනි.',
-    ta: 'தள்ளு அறிவிப்புகள் இயங்கினால், இத்தொலைபேசியின் அறிவிப்புக் குறியீடு, மொழி, வசிப்பிடம், எச்சரிக்கைத் தெரிவுகள் சேவையகத்தில் வைக்கப்படும். அறிவிப்பை Google அல்லது Apple கொண்டுவரும்.',
-  },
-  'privacy.account': {
-    en: 'If you sign in, the server keeps your email address and your choices until you delete the account.',
-    si: 'ඔබ පුරනය වුවහොත්, ගිණුම මකන තුරු ඔබේ ඊමේල් ලිපිනය සහ තේරීම් සේවාදායකයේ තබා ගනී.',
-    ta: 'நீங்கள் உள்நுழைந்தால், கணக்கை நீக்கும் வரை உங்கள் மின்னஞ்சல் முகவரியும் தெரிவுகளும் சேவையகத்தில் வைக்கப்படும்.',
-  },
-  'privacy.location': {
-    en: 'For the weather, your position is rounded to about 1 km before it is sent. The server does not keep it.',
-    si: 'කාලගුණය සඳහා ඔබේ ස්ථානය යවන්නේ කි.මී. 1කට පමණ වටයීමෙන් පසුවය. සේවාදායකය එය තබා නොගනී.',
-    ta: 'வானிலைக்காக உங்கள் அமைவிடம் சுமார் 1 கி.மீ. அளவுக்கு மட்டந்தட்டப்பட்டே அனுப்பப்படும். சேவையகம் அதை வைத்திருப்பதில்லை.',
-  },
-  'privacy.never': {
-    en: 'ID card numbers and the figures that you type into a calculator are never sent.',
-    si: 'හැඳුනුම්පත් අංක සහ ගණක යන්ත්‍රවලට ඔබ ඇතුළත් කරන සංඛ්‍යා කිසිවිටෙක යවන්නේ නැත.',
-    ta: 'அடையாள அட்டை இலக்கங்களும் கணிப்பானில் நீங்கள் இடும் தொகைகளும் ஒருபோதும் அனுப்பப்படுவதில்லை.',
-  },
   translations: { en: 'Translations', si: 'පරිවර්තන', ta: 'மொழிபெயர்ப்புகள்' },
   'translations.note': {
     en: 'The Sinhala and Tamil text is model-labelled: an AI model wrote it, and it awaits a native reader’s check. If in doubt, open the original notice.',
@@ -65,13 +45,5 @@ export const aboutText = defineCatalog({
     si: 'ස්ථාන නාම සහ නගර',
     ta: 'இடப்பெயர்களும் நகரங்களும்',
   },
-  'credit.weather': {
-    en: 'Weather, air quality and heights',
-    si: 'කාලගුණය, වායු තත්ත්වය සහ උස',
-    ta: 'வானிலை, வளித் தரம், உயரங்கள்',
-  },
-  'credit.postal': { en: 'Postal codes', si: 'තැපැල් කේත', ta: 'அஞ்சல் குறியீடுகள்' },
-  'credit.holidays': { en: 'Holidays', si: 'නිවාඩු දින', ta: 'விடுமுறைகள்' },
-  'credit.rates': { en: 'Rates', si: 'ගාස්තු සහ අනුපාත', ta: 'கட்டணங்களும் வீதங்களும்' },
   'credit.type': { en: 'Fonts and icons', si: 'අකුරු සහ සංකේත', ta: 'எழுத்துருக்களும் சின்னங்களும்' },
 });
