@@ -2,7 +2,8 @@
 // runs it after a plain install in the checkout, which should stay quick.
 import { execSync } from 'node:child_process';
 
-const { INIT_CWD = '', npm_command: command = '' } = process.env;
-const forCheckout = INIT_CWD.startsWith(process.cwd()) && !['pack', 'publish'].includes(command);
+const startedIn = process.env.INIT_CWD ?? '';
+const command = process.env.npm_command;
+const forCheckout = startedIn.startsWith(process.cwd()) && !['pack', 'publish'].includes(command);
 
 if (!forCheckout) execSync('npm run -s build', { stdio: ['ignore', 2, 2] });

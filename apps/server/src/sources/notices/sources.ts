@@ -7,7 +7,8 @@ import { OLDEST, takeInLinks } from './links';
 import { readListing } from './listing';
 
 const MOST_PAGES = 6;
-const PACE = { topic: 'alerts', everyMs: MINUTE, staleAfterMs: 15 * MINUTE } as const;
+// Stale only after the phone’s own 15 minutes between refreshes.
+const PACE = { topic: 'alerts', everyMs: MINUTE, staleAfterMs: 20 * MINUTE } as const;
 
 const LISTS: (Pick<Source, 'id' | 'name' | 'categories' | 'setting'> & {
   item: number;
