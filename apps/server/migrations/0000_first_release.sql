@@ -1,14 +1,3 @@
-CREATE TABLE "accounts" (
-	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
-	"email" text NOT NULL,
-	CONSTRAINT "accounts_email_unique" UNIQUE("email")
-);
---> statement-breakpoint
-CREATE TABLE "sessions" (
-	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
-	"account_id" uuid NOT NULL
-);
---> statement-breakpoint
 CREATE TABLE "alert_revisions" (
 	"alert_id" text NOT NULL,
 	"revision" integer NOT NULL,
@@ -33,6 +22,13 @@ CREATE TABLE "liftings" (
 	"id" serial PRIMARY KEY NOT NULL,
 	"at" timestamp with time zone NOT NULL,
 	"lifting" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "desk_actions" (
+	"id" serial PRIMARY KEY NOT NULL,
+	"at" timestamp with time zone NOT NULL,
+	"path" text NOT NULL,
+	"body" jsonb
 );
 --> statement-breakpoint
 CREATE TABLE "documents" (
@@ -60,7 +56,6 @@ CREATE TABLE "source_states" (
 	"memo" jsonb
 );
 --> statement-breakpoint
-ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alert_revisions" ADD CONSTRAINT "alert_revisions_alert_id_alerts_id_fk" FOREIGN KEY ("alert_id") REFERENCES "public"."alerts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "alerts_subject_index" ON "alerts" USING btree ("subject");--> statement-breakpoint
 CREATE INDEX "alerts_ends_at_index" ON "alerts" USING btree ("ends_at");--> statement-breakpoint
