@@ -1,5 +1,5 @@
 import type { Draft, Lifting, Verdict } from '@lanka/core/alerts/statement';
-import { DAY, toIso } from '@lanka/core/time';
+import { DAY, HOUR, toIso } from '@lanka/core/time';
 import type { Origin } from '../../ports';
 import { englishOf } from '../printed/english';
 import {
@@ -32,12 +32,18 @@ const numberedRivers = (text: string): Basin[] =>
   );
 
 /** The date stands beside the reference and the time after "Time", anywhere in the text. */
-function issueTime(text: string): number | null {
+function issueTime(text: string, end: number | null): number | null {
   const beside = new RegExp(`${REFERENCE} (${DATE})|(${DATE}) \\S*${REFERENCE}`, 'gi');
   // An extension quotes the date of the notice before it, so the latest is its own.
   const dates = [...text.matchAll(beside)].map(([, after, before]) => after ?? before ?? '');
   const time = new RegExp(`\\bTime ?:?[-–]? ?(${TIME})`, 'i').exec(text)?.[1];
-  const instants = time ? dates.flatMap((date) => instantOf(date, time) ?? []) : [];
+  const instantsOn = (days: string[]): number[] =>
+    time ? days.flatMap((day) => instantOf(day, time) ?? []) : [];
+  // Read by position, the two can lie apart. Any date well before the notice's end may then be it.
+  const loose = instantsOn(text.match(/\d{4}[./]\d\d[./]\d\d/g) ?? []).filter(
+    (each) => each <= (end ?? Infinity) - 6 * HOUR,
+  );
+  const instants = dates.length > 0 ? instantsOn(dates) : loose;
   return instants.length > 0 ? Math.max(...instants) : instantAfter(text, 'Issued at');
 }
 
@@ -103,9 +109,12 @@ export function readFloodNotice(document: string, { url, postedAt }: Origin): Ve
       ? unreadable('It has no English heading')
       : null;
   }
+  const end = instantAfter(text, 'Valid (?:till|until)');
   const issuedAt =
-    inPostedYear((withdrawn && instantAfter(text, 'Issued at')) || issueTime(text), postedAt) ??
-    postedAt;
+    inPostedYear(
+      (withdrawn && instantAfter(text, 'Issued at')) || issueTime(text, end),
+      postedAt,
+    ) ?? postedAt;
   if (!issuedAt) return unreadable('It has no issue time');
   if (withdrawn || !heading) return withdrawal(englishOf(document), issuedAt);
 
@@ -114,10 +123,7 @@ export function readFloodNotice(document: string, { url, postedAt }: Origin): Ve
   const outlook = OUTLOOK.test(text.slice(Math.max(0, heading.index - 10), heading.index + 300));
   const severity =
     outlook || /yellow/i.test(heading[2] ?? '') ? 'advisory' : red ? 'emergency' : 'warning';
-  const until = possibleEnd(
-    inPostedYear(instantAfter(text, 'Valid (?:till|until)'), postedAt),
-    issuedAt,
-  );
+  const until = possibleEnd(inPostedYear(end, postedAt), issuedAt);
 
   // The body can name the wrong river, so the title after the heading comes first.
   const title =

@@ -51,7 +51,14 @@ function readTsunami(text: string, english: string, { url, postedAt }: Origin): 
   const over =
     /tsunami (?:threat|warning|watch)[^.]{0,40}(?:is over|cancel|withdrawn|lifted)/i.test(text);
   if (!over && /no tsunami threat/i.test(text)) return NOT_AN_ALERT;
-  const threat = /tsunami (?:warning|watch|threat|alert)|evacuat/i.test(text);
+  // A false tsunami alarm does harm, so anything in doubt goes to people as the original instead.
+  const inDoubt =
+    !over &&
+    /\b(?:no|not)\b[^.]{0,40}tsunami|exercise only|tsunami (?:exercise|drill)|\btest\b|\bwhite\b/i.test(
+      text,
+    );
+  const threat =
+    !inDoubt && /tsunami (?:warning|watch|threat|alert)\b(?! (?:cent|system|tower))/i.test(text);
   if (!issuedAt || !threat)
     return { kind: 'unreadable', reason: 'A tsunami bulletin in an unknown form', tsunami: true };
   const named = /district|province/i.test(english)

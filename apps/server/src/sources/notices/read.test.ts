@@ -83,3 +83,16 @@ test('a tsunami threat is an emergency on every coast, and an unread bulletin sa
   ]);
   expect(await read('Tsunami bulletin 03')).toMatchObject({ kind: 'unreadable', tsunami: true });
 });
+
+test.each([
+  'This earthquake does not pose a tsunami threat.',
+  'From the National Tsunami Warning Centre.',
+  'TSUNAMI WARNING. This is a test.',
+])('"%s" raises no tsunami alarm', async (words) => {
+  expect((await read(`Issued at: 06/01/2027 11:19 AM ${words}`)).kind).toBe('unreadable');
+});
+
+test('a flood notice whose date stands apart from its reference is still dated', async () => {
+  const text = `2027.01.07\r${floodText(NOW).replace('(V) ', '(V) Your No. Date ')}`;
+  expect((await read(text)).drafts).toMatchObject([{ issuedAt: toIso(NOW), areas: { length: 3 } }]);
+});
