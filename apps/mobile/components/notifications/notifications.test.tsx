@@ -7,7 +7,7 @@ import { Provider } from 'react-redux';
 import { queryClient } from '@/api/queryClient';
 import { homeDistrictChosen, subscriptionChanged } from '@/redux/profileSlice';
 import { store } from '@/redux/store';
-import { anAlert, NOW } from '@/testing/alerts';
+import { anAlert, aSource, NOW } from '@/testing/alerts';
 import { FakePushService } from '@/testing/fakePush';
 import { passTime, refresh, renderApp } from '@/testing/renderApp';
 import { NotificationsRuntime } from './NotificationsRuntime';
@@ -138,4 +138,31 @@ test('the push service is registered, follows the settings, and is unregistered'
     'updateSubscriptions',
     'unregister',
   ]);
+});
+
+test('an unread notice gives one quiet notification, to those who hold an alert of its source', async () => {
+  const unread = (id, tsunami = false) => [
+    {
+      id,
+      source: id,
+      url: 'https://publisher.example/scan.pdf',
+      seenAt: anAlert().issuedAt,
+      tsunami,
+    },
+  ];
+  const sources = [
+    aSource({ id: 'slopes', categories: ['landslide'], unread: unread('slopes') }),
+    aSource({ id: 'rivers', categories: ['flood'], unread: unread('rivers') }),
+    aSource({ id: 'sea', categories: ['severe_weather'], unread: unread('sea', true) }),
+  ];
+  await open({ routes: { 'GET /alerts': [anAlert()], 'GET /sources': sources } });
+  await refresh();
+  expect(shown()).toMatchObject([
+    { identifier: 'landslide-ratnapura' },
+    { identifier: 'slopes', content: { sound: false } },
+  ]);
+
+  await act(async () => void store.dispatch(homeDistrictChosen('galle')));
+  await passTime();
+  expect(shown().slice(2)).toMatchObject([{ content: { title: 'New tsunami bulletin' } }]);
 });

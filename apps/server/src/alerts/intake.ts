@@ -99,7 +99,7 @@ export function createIntake(context: Context, revise: Revise): Intake {
       await revise(tx, statementEdit(tx, source, verdict));
       await clearUnread(tx, source, verdict);
     }
-    await changes.announce(tx, 'sources');
+    await changes.announce(tx, unread ? 'unread' : 'sources');
   }
 
   return {

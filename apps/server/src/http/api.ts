@@ -96,8 +96,6 @@ export async function createApi({ config, log }: Context): Promise<Api> {
         styleSrc: ["'self'", "'unsafe-inline'"],
       },
     },
-    // Google sign-in on the web reports back through its pop-up's opener.
-    crossOriginOpenerPolicy: { policy: 'same-origin-allow-popups' },
   });
   await api.register(rateLimit, { max: config.RATE_LIMIT, timeWindow: 60_000 });
   await api.register(swagger, {

@@ -8,7 +8,7 @@ const MOST_CONNECTIONS = 50_000;
 const PING_EVERY = 45 * SECOND;
 const TRY_AGAIN_LATER = 1013;
 
-/** `/live` tells open apps which alerts have changed: `{"ids": […]}`. */
+/** `/live` tells open apps which alerts have changed: `{"ids": […]}`, empty for an unread notice. */
 export function createLive(context: Context, feed: AlertFeed): Feature {
   return {
     async routes(api) {
@@ -22,10 +22,12 @@ export function createLive(context: Context, feed: AlertFeed): Feature {
         },
       );
 
-      feed.onChange((alerts) => {
-        const message = JSON.stringify({ ids: alerts.map(({ id }) => id) });
+      function tell(ids: string[]): void {
+        const message = JSON.stringify({ ids });
         for (const socket of clients) socket.send(message);
-      });
+      }
+      feed.onChange((alerts) => tell(alerts.map(({ id }) => id)));
+      context.changes.on('unread', () => context.changes.catchUp('sources').then(() => tell([])));
       const timer = setInterval(() => clients.forEach((socket) => socket.ping()), PING_EVERY);
       context.onClose(() => clearInterval(timer));
     },

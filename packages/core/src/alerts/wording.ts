@@ -1,5 +1,5 @@
 import { alertWords } from '../locales/alertWords';
-import { formatDateTime, formatNumber, formatWhen } from '../locales/format';
+import { formatDateTime, formatDayMonth, formatNumber, formatWhen } from '../locales/format';
 import { pickText, type Language } from '../locales/language';
 import { DISTRICT_IDS, districtName, type DistrictId } from '../places/districts';
 import { divisionByCode } from '../places/divisions';
@@ -154,16 +154,18 @@ export function alertTimes(
   const t = alertWords(language);
   const at = clock(language, now, style);
   const isReading = alert.basis === 'reading';
-  const start = isReading
-    ? t('recorded', at(alert.measurement?.at ?? alert.issuedAt))
-    : t('issued', at(alert.issuedAt));
+  const measuredAt = alert.measurement?.at ?? alert.issuedAt;
+  // The reservoir sheet gives a day and no time.
+  const recorded =
+    alert.hazard === 'spill' ? { when: formatDayMonth(measuredAt, language) } : at(measuredAt);
+  const start = isReading ? t('recorded', recorded) : t('issued', at(alert.issuedAt));
   if (isReading && !ending(alert, now)) return start;
   return `${start}\n${alertValidity(alert, language, now, style)}`;
 }
 
-/** `Reading: 7.52 m, rising`, or `No reading since…` once the measurement is 6 hours old. */
+/** `Reading: 7.52 m, rising`, or `No reading since…` once a gauge has been silent for 6 hours. */
 export function alertReading(
-  { measurement }: Alert,
+  { measurement, hazard }: Alert,
   language: Language,
   now: number,
   style: TimeStyle = {},
@@ -172,7 +174,7 @@ export function alertReading(
   const t = alertWords(language);
   const { value, unit, at, trend } = measurement;
   const amount = t(`amount.${unit}`, { value: formatNumber(value, unit === 'cusec' ? 0 : 2) });
-  if (now - toMillis(at) > SILENT_AFTER)
+  if (hazard === 'river_level' && now - toMillis(at) > SILENT_AFTER)
     return t('silent', { amount, ...clock(language, now, style)(at) });
   return trend ? `${t('reading', { amount })}, ${t(trend)}` : t('reading', { amount });
 }
