@@ -174,7 +174,7 @@ export function alertReading(
   const t = alertWords(language);
   const { value, unit, at, trend } = measurement;
   const amount = t(`amount.${unit}`, { value: formatNumber(value, unit === 'cusec' ? 0 : 2) });
-  if (hazard === 'river_level' && now - toMillis(at) > SILENT_AFTER)
+  if (hazard !== 'spill' && now - toMillis(at) > SILENT_AFTER)
     return t('silent', { amount, ...clock(language, now, style)(at) });
   return trend ? `${t('reading', { amount })}, ${t(trend)}` : t('reading', { amount });
 }
